@@ -1,0 +1,3 @@
+import { base64Of, bytesOf } from "../video/page/bytes.js";
+
+export const base64 = { encode: base64Of, decode: bytesOf };
