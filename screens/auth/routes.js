@@ -1,0 +1,3 @@
+import WelcomeScreen from "./WelcomeScreen.js";
+
+export const routes = [{ name: "Welcome", component: WelcomeScreen }];

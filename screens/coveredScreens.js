@@ -1,0 +1,2 @@
+/** A phone's stack does so by itself. */
+export function keepCoveredScreensLaidOut() {}

@@ -1,0 +1,3 @@
+import JournalsScreen from "./JournalsScreen.js";
+
+export const routes = [{ name: "Journals", component: JournalsScreen }];

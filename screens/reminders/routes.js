@@ -1,0 +1,3 @@
+import RemindersScreen from "./RemindersScreen.js";
+
+export const routes = [{ name: "Reminders", component: RemindersScreen }];

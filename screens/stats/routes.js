@@ -1,0 +1,3 @@
+import StatsScreen from "./StatsScreen.js";
+
+export const routes = [{ name: "Stats", component: StatsScreen }];
