@@ -1,0 +1,3 @@
+export const options = {};
+
+export const run = async ({ book, journalId }) => ({ entries: await book.entries(journalId) });
