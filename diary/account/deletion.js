@@ -1,6 +1,6 @@
 // Deleting an account. The request is stored before the server hears of it, and nothing on the
 // phone is touched until the server is known to have succeeded.
-import { failure } from "../../utils/errors.js";
+import { failure, isCancellation } from "../../utils/errors.js";
 import { eraseJobs } from "../backup/jobs.js";
 import { bequeathBook, eraseBook } from "../book/index.js";
 
@@ -54,6 +54,16 @@ export async function finishDeletions(services, { closeDiary }) {
   return finished;
 }
 
+/** Closing Apple's sheet stops the deletion. No fault of Apple's may keep an account alive. */
+async function leaveApple({ auth, crashes }) {
+  try {
+    await auth.leaveApple();
+  } catch (error) {
+    if (isCancellation(error)) throw error;
+    if (!error.expected) crashes.report(error);
+  }
+}
+
 /**
  * Deletes the signed-in account. With `keepDiary`, its diary passes to the next account that signs
  * in on this phone. Fails with `signInAgain` if the last sign-in is too old, and with
@@ -61,6 +71,7 @@ export async function finishDeletions(services, { closeDiary }) {
  */
 export async function deleteAccount(services, { keepDiary, closeDiary }) {
   await services.cloud.checkReachable();
+  await leaveApple(services);
   await storeRequest(services.storage, services.auth.user().id, { keepDiary });
   try {
     await finishDeletions(services, { closeDiary });

@@ -14,8 +14,8 @@ export const apple = {
     const nonce = await digestStringAsync(CryptoDigestAlgorithm.SHA256, rawNonce);
     try {
       const requestedScopes = [Apple.AppleAuthenticationScope.EMAIL];
-      const { identityToken } = await Apple.signInAsync({ requestedScopes, nonce });
-      return { idToken: identityToken, rawNonce };
+      const granted = await Apple.signInAsync({ requestedScopes, nonce });
+      return { idToken: granted.identityToken, rawNonce, code: granted.authorizationCode };
     } catch (error) {
       if (error.code === "ERR_REQUEST_CANCELED") throw failure("cancelled", "Cancelled.");
       throw failure("signInRefused", "Apple did not sign the user in.");

@@ -7,6 +7,7 @@ import {
   signInWithCredential,
 } from "firebase/auth";
 import { failure } from "../../utils/errors.js";
+import { revokeAppleGrant } from "./appleGrant.js";
 import { answerTo, authEmulatorUrl } from "./firebase.js";
 
 const USER_KEY = "session/user";
@@ -50,6 +51,13 @@ export function createAuth({ firebaseAuth, storage, settings, links, apple }) {
     await storage.removeItem(SENT_TO_KEY);
   }
 
+  /** Resolves to Apple's one-time code. */
+  async function presentApple() {
+    const { code, ...proof } = await apple.authorise();
+    await answerTo(present(new OAuthProvider("apple.com").credential(proof)));
+    return code;
+  }
+
   return {
     /** Reads who is signed in, `{ id, email }` or null, with no network. Call it first. */
     async restore() {
@@ -91,9 +99,16 @@ export function createAuth({ firebaseAuth, storage, settings, links, apple }) {
 
     offersApple: () => apple.isAvailable(),
 
-    async signInWithApple() {
-      const credential = new OAuthProvider("apple.com").credential(await apple.authorise());
-      await answerTo(present(credential));
+    signInWithApple: presentApple,
+
+    /** Takes the app off the user's Apple ID, if they signed in with it. It shows Apple's sheet. */
+    async leaveApple() {
+      await firebaseAuth.authStateReady();
+      const known = firebaseAuth.currentUser;
+      const usedApple = known?.providerData.some(({ providerId }) => providerId === "apple.com");
+      if (!usedApple || !(await apple.isAvailable())) return;
+      const code = await presentApple();
+      await answerTo(revokeAppleGrant(settings, { code, idToken: await known.getIdToken() }));
     },
 
     async signOut() {

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
-import { newInstall } from "./support/phone.js";
+import { newAppleSheet, newInstall } from "./support/phone.js";
 
 test("a code works once, and only with its own address", async () => {
   const [{ auth }, second] = [await newInstall(), await newInstall()];
@@ -16,15 +16,13 @@ test("a code works once, and only with its own address", async () => {
 });
 
 test("Apple signs a user in and confirms them again, but another Apple ID does not", async () => {
-  let sub = randomUUID();
-  // The emulator takes plain JSON in place of a token that Apple has signed.
-  const idToken = () => JSON.stringify({ sub, email: `${sub}@example.com` });
-  const { auth } = await newInstall({ authorise: () => ({ idToken: idToken(), rawNonce: "n" }) });
+  const apple = newAppleSheet();
+  const { auth } = await newInstall(apple);
   await auth.signInWithApple();
   const user = auth.user();
-  assert.equal(user.email, `${sub}@example.com`);
+  assert.equal(user.email, `${apple.sub}@example.com`);
   await auth.signInWithApple();
-  sub = randomUUID();
+  apple.sub = randomUUID();
   await assert.rejects(auth.signInWithApple(), { code: "otherAccount" });
   assert.equal(auth.user(), user);
 });

@@ -6,7 +6,7 @@ import { saveProfile } from "../../diary/account/profile.js";
 import { failure } from "../../utils/errors.js";
 import { inspect } from "../support/faultyDiary.js";
 import { backedUpPhone, DAYS } from "./support/backup.js";
-import { newPhone } from "./support/phone.js";
+import { newAppleSheet, newPhone } from "./support/phone.js";
 import { database, tracesOf } from "./support/server.js";
 
 const EVERYTHING = ["account", "user", "entries", "journals"];
@@ -95,4 +95,23 @@ test("being offline, refused or signed out deletes nothing, then or later", asyn
   await phone.auth.signOut();
   assert.equal(await phone.startAgain(), 0);
   assert.deepEqual([await tracesOf(phone.userId), phone.leftOnPhone()], [EVERYTHING, before]);
+});
+
+test("closing Apple's sheet deletes nothing, and a grant that cannot be revoked keeps no account", async (t) => {
+  const apple = newAppleSheet();
+  const phone = await newPhone(undefined, apple);
+  const remove = () => deleteAccount(phone, { keepDiary: false, closeDiary: phone.book.close });
+  const close = () => Promise.reject(failure("cancelled", "Cancelled."));
+  t.mock.method(apple, "authorise", close, { times: 1 });
+  await assert.rejects(remove(), { code: "cancelled" });
+  assert.equal(await finishDeletions(phone, {}), 0);
+  assert.deepEqual(await tracesOf(phone.userId), ["account"]);
+
+  await remove();
+  assert.deepEqual(await tracesOf(phone.userId), []);
+  // The emulator checks the request against the API's schema, and then answers "not implemented".
+  assert.deepEqual(
+    phone.crashes.reported.map(({ code }) => code),
+    ["auth/revoke-501"],
+  );
 });

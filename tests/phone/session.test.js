@@ -11,6 +11,7 @@ jest.mock("@react-native-community/netinfo", () => require("./doubles/netinfo.js
 jest.mock("expo-crypto", () => require("./doubles/expo-crypto.js"));
 jest.mock("expo-apple-authentication", () => ({
   ...jest.requireActual("expo-apple-authentication"),
+  isAvailableAsync: async () => true,
   signInAsync: mockSignInWithApple,
 }));
 jest.mock("../../services/files", () => ({}));
@@ -141,4 +142,24 @@ test("Apple gets the hash of a fresh nonce, and Firebase the nonce; cancelling i
   expect([sent.get("providerId"), sent.get("id_token")]).toEqual(["apple.com", "apple-token"]);
   expect(second.nonce).toBe(createHash("sha256").update(sent.get("nonce")).digest("hex"));
   expect(second.nonce).not.toBe(first.nonce);
+});
+
+test("Apple's grant is revoked with a fresh code, and only for someone who gave one", async () => {
+  const app = await signedIn();
+  const { auth } = require("../../services/index.js").services;
+  await auth.leaveApple();
+  expect(server.received.revokeToken).toBeUndefined();
+  await app.signOut();
+
+  for (const authorizationCode of ["spent", "fresh"]) {
+    mockSignInWithApple.mockResolvedValueOnce({ identityToken: "apple-token", authorizationCode });
+  }
+  await app.signInWithApple();
+  await auth.leaveApple();
+  expect(server.received.revokeToken).toEqual({
+    providerId: "apple.com",
+    tokenType: "CODE",
+    token: "fresh",
+    idToken: server.received.lookup.idToken,
+  });
 });

@@ -48,19 +48,33 @@ export async function newInstall(apple) {
   return { auth, network, cloud: createCloud({ ...firebase, settings, network }) };
 }
 
-/** A new user, signed in by an emailed link. */
-export async function newAccount() {
-  const { auth, ...rest } = await newInstall();
+/** Apple's sheet, on a phone whose Apple ID is `sub`. The emulator takes JSON for a signed token. */
+export const newAppleSheet = () => ({
+  sub: randomUUID(),
+  isAvailable: async () => true,
+  async authorise() {
+    const idToken = JSON.stringify({ sub: this.sub, email: `${this.sub}@example.com` });
+    return { idToken, rawNonce: "n", code: "c" };
+  },
+});
+
+async function signInByLink(auth) {
   const email = `${randomUUID()}@example.com`;
   await auth.sendLink(email);
   await auth.signInWithCode(email, await auth.emulatorCode(email));
-  return { ...rest, auth, email, userId: auth.user().id };
+}
+
+/** A new user, signed in by an emailed link, or through `apple` if it is given. */
+export async function newAccount(apple) {
+  const { auth, ...rest } = await newInstall(apple);
+  await (apple ? auth.signInWithApple() : signInByLink(auth));
+  return { ...rest, auth, email: auth.user().email, userId: auth.user().id };
 }
 
 /** A use case's context for a new user, on a new phone or at the `place` of an earlier one. */
-export async function newPhone(place) {
+export async function newPhone(place, apple) {
   place ??= await newPlace();
-  const account = await newAccount();
+  const account = await newAccount(apple);
   const crashes = { reported: [], report: (error) => crashes.reported.push(error) };
   const context = await openFaulty(
     { ...place, userId: account.userId, today: null },

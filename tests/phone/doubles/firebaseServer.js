@@ -6,6 +6,8 @@ jest.mock("../../../node_modules/@firebase/util/dist/postinstall.mjs", () => ({
   getDefaultsFromPostinstall() {},
 }));
 
+const APPLE_EMAIL = "hidden@privaterelay.appleid.com";
+
 const encode = (json) => Buffer.from(JSON.stringify(json)).toString("base64url");
 const idOf = (email) => email.replace(/\W/g, "-");
 
@@ -18,10 +20,12 @@ function sessionOf(email) {
 const ANSWERS = {
   sendOobCode: ({ email }) => ({ email }),
   signInWithEmailLink: ({ email }) => sessionOf(email),
-  signInWithIdp: () => sessionOf("hidden@privaterelay.appleid.com"),
+  signInWithIdp: () => sessionOf(APPLE_EMAIL),
+  revokeToken: () => ({}),
   lookup({ idToken }) {
     const { sub, email } = JSON.parse(Buffer.from(idToken.split(".")[1], "base64url"));
-    return { users: [{ localId: sub, email }] };
+    const providerId = email === APPLE_EMAIL ? "apple.com" : "password";
+    return { users: [{ localId: sub, email, providerUserInfo: [{ providerId }] }] };
   },
 
   batchGet: ({ documents }) => documents.map((missing) => ({ missing, readTime: new Date() })),
