@@ -77,7 +77,7 @@ test("deleting a user with 5,000 entries leaves nothing", async () => {
 });
 
 test("deletion needs a recent sign-in, unless it has begun; the purge finishes one too", async () => {
-  const [stale, begun, abandoned] = await Promise.all([1, 2, 3].map(newAccount));
+  const [stale, begun, abandoned] = await Promise.all([1, 2, 3].map(() => newAccount()));
   for (const { userId } of [begun, abandoned]) {
     await seed([
       [`users/${userId}`, { isBeingDeleted: true }],
