@@ -3,6 +3,8 @@ import { useLayoutEffect, useRef } from "react";
 import { View } from "react-native";
 
 const NO_ANCHORING = { disabled: true };
+/** In points. This is FlashList's own figure on a phone; in a browser it would draw twice as far. */
+const DRAW_AHEAD = 250;
 
 /**
  * A browser reports a layout late, to the handler of an earlier render. FlashList's throws if the
@@ -25,6 +27,7 @@ export default function LongList(props) {
   return (
     <FlashList
       CellRendererComponent={Cell}
+      drawDistance={DRAW_AHEAD}
       maintainVisibleContentPosition={NO_ANCHORING}
       {...props}
     />

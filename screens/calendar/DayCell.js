@@ -2,13 +2,13 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import AppText from "../../components/AppText.js";
-import EntryStill from "../../components/EntryStill.js";
 import Icon from "../../components/Icon.js";
 import Touch from "../../components/Touch.js";
 import { useLabels } from "../../hooks/useLocale.js";
 import { usePalette } from "../../hooks/usePalette.js";
 import { signals, withOpacity } from "../../theme/palettes.js";
 import { radii } from "../../theme/scales.js";
+import { DayPicture } from "./MonthPictures.js";
 
 const SHADE = withOpacity(signals.black, 0.6);
 
@@ -27,8 +27,7 @@ function DayNumber({ dayKey, tone, ground }) {
   );
 }
 
-/** `isFilled` is known at once; its `entry` follows when the month has been read. */
-function DayCell({ dayKey, today, isFilled, entry, onOpen }) {
+function DayCell({ dayKey, today, isFilled, onOpen }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const isToday = dayKey === today;
@@ -59,7 +58,7 @@ function DayCell({ dayKey, today, isFilled, entry, onOpen }) {
       >
         {isFilled ? (
           <>
-            {entry && <EntryStill entry={entry} />}
+            <DayPicture dayKey={dayKey} />
             {isToday && <View style={[styles.ring, { borderColor: palette.brand }]} />}
             <DayNumber dayKey={dayKey} tone="white" ground={isToday ? palette.brand : SHADE} />
           </>

@@ -4,13 +4,13 @@ import { StyleSheet, View } from "react-native";
 import { Calendar } from "react-native-calendars";
 import { useFilledDays } from "../../hooks/useFilledDays.js";
 import { useFirstWeekday } from "../../hooks/useLocale.js";
-import { useMonthEntries } from "../../hooks/useMonthEntries.js";
 import { usePageWidth } from "../../hooks/usePageWidth.js";
 import { usePanelStyle } from "../../hooks/usePalette.js";
 import { GUTTER, TARGET, radii } from "../../theme/scales.js";
 import { clamp } from "../../utils/numbers.js";
 import DayCell from "./DayCell.js";
 import MonthHeading from "./MonthHeading.js";
+import { MonthPictures } from "./MonthPictures.js";
 
 const INNER_PADDING = 8;
 const GRID_THEME = {
@@ -23,15 +23,8 @@ const GRID_THEME = {
 const MonthFacts = createContext(null);
 
 function GridDay({ date: { dateString: dayKey } }) {
-  const { filledDays, entries, ...shared } = use(MonthFacts);
-  return (
-    <DayCell
-      dayKey={dayKey}
-      isFilled={filledDays.has(dayKey)}
-      entry={entries?.[dayKey]}
-      {...shared}
-    />
-  );
+  const { filledDays, ...shared } = use(MonthFacts);
+  return <DayCell dayKey={dayKey} isFilled={filledDays.has(dayKey)} {...shared} />;
 }
 
 const NoHeader = () => null;
@@ -42,7 +35,6 @@ export default function MonthCard({ journalId, monthKey, today }) {
   const panel = usePanelStyle();
   const firstWeekday = useFirstWeekday();
   const filledDays = useFilledDays(journalId);
-  const entries = useMonthEntries(journalId, monthKey);
 
   // On a narrow phone the margins give way, so that each day stays a full target.
   const spare = (usePageWidth() - 7 * TARGET) / 2 - panel.borderWidth;
@@ -53,25 +45,24 @@ export default function MonthCard({ journalId, monthKey, today }) {
     (dayKey, isFilled) => navigation.navigate(isFilled ? "DayViewer" : "ClipPicker", { dayKey }),
     [navigation],
   );
-  const facts = useMemo(
-    () => ({ filledDays, entries, today, onOpen }),
-    [filledDays, entries, today, onOpen],
-  );
+  const facts = useMemo(() => ({ filledDays, today, onOpen }), [filledDays, today, onOpen]);
 
   return (
     <View style={[styles.card, panel, { marginHorizontal, paddingHorizontal }]}>
       <MonthHeading monthKey={monthKey} today={today} filledDays={filledDays} />
       <MonthFacts value={facts}>
-        {/* Keyed, as a grid that changes month draws the old one first and announces the new in English. */}
-        <Grid
-          key={monthKey}
-          current={`${monthKey}-15`}
-          firstDay={firstWeekday}
-          hideExtraDays
-          customHeader={NoHeader}
-          dayComponent={GridDay}
-          theme={GRID_THEME}
-        />
+        <MonthPictures journalId={journalId} monthKey={monthKey}>
+          {/* Keyed, as a grid that changes month draws the old one first and announces the new in English. */}
+          <Grid
+            key={monthKey}
+            current={`${monthKey}-15`}
+            firstDay={firstWeekday}
+            hideExtraDays
+            customHeader={NoHeader}
+            dayComponent={GridDay}
+            theme={GRID_THEME}
+          />
+        </MonthPictures>
       </MonthFacts>
     </View>
   );

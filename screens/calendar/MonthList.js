@@ -54,6 +54,8 @@ export default function MonthList({ journalId, today, ref }) {
         data={monthsAgo}
         renderItem={renderMonth}
         keyExtractor={String}
+        // A spare month would stay mounted, and be drawn again at each change.
+        maxItemsInRecyclePool={0}
         ListHeaderComponent={isDenied ? <AccessNotice style={styles.notice} /> : null}
         onEndReached={() => setCount(count + MONTHS_AT_ONCE)}
         onScroll={({ nativeEvent }) => setFar(nativeEvent.contentOffset.y > FAR_FROM_TODAY)}

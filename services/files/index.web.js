@@ -1,6 +1,7 @@
 // The browser keeps the diary in its origin private file system, where a file is replaced only
 // when its writer closes, and which outlives a killed browser.
 import { randomUUID } from "expo-crypto";
+import { createPool } from "../../utils/pool.js";
 import { completeFiles } from "./common.js";
 import { openBlob } from "./openBlob.js";
 
@@ -95,8 +96,11 @@ async function move(from, to) {
   await remove(from);
 }
 
+/** A month's thumbnails at a time, so that the first month does not wait for those below it. */
+const inOrder = createPool(31);
+
 async function uri(path) {
-  const file = urls.has(path) ? null : await fileAt(path);
+  const file = urls.has(path) ? null : await inOrder(() => fileAt(path));
   if (!urls.has(path)) urls.set(path, URL.createObjectURL(file));
   return urls.get(path);
 }
